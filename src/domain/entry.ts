@@ -11,6 +11,10 @@ export type Connection =
   /** The link was lost or an attempt failed, and retries remain. */
   | 'reconnecting'
   | 'outOfRange'
+  /** A firmware update has the light to itself. */
+  | 'updating'
+  /** It speaks a later version of the profile. */
+  | 'needsNewerApp'
   /** The phone is not trying: Bluetooth is unavailable, or the app is in the background. */
   | 'disconnected';
 

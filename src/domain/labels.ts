@@ -23,6 +23,8 @@ export const CONNECTION_LABELS: Readonly<Record<Connection, string>> = {
   nearby: 'Nearby',
   reconnecting: 'Reconnecting',
   outOfRange: 'Out of range',
+  updating: 'Updating',
+  needsNewerApp: 'Needs a newer app',
   disconnected: 'Not connected',
 };
 

@@ -4,6 +4,7 @@ import { stateOf, type LightEntries } from './entry';
 import { lookOf, type LightSettings, type Look } from './light';
 
 export const MAX_SCENES = 12;
+export const SCENES_FULL = `There is room for ${MAX_SCENES} scenes. Delete one first.`;
 
 /** `on` is null where Summer Mode, not the owner, had set the power. */
 export type SceneLook = Look & Readonly<{ lightId: string; on: boolean | null }>;

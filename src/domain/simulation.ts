@@ -1,5 +1,7 @@
 /** `clock` follows the real time of day. */
-export type Sky = 'day' | 'night' | 'clock';
+export const SKIES = ['clock', 'day', 'night'] as const;
+
+export type Sky = (typeof SKIES)[number];
 
 export type Surroundings = Readonly<{ inRange: boolean; adapterPlugged: boolean; batteryPct: number }>;
 

@@ -1,5 +1,8 @@
 import type { Cancel } from './clock';
 
+/** iOS suspends an app some five seconds after it leaves. Android lets it run on, without timers. */
+export const BACKGROUND_ALLOWANCE_MS = { ios: 4_000, android: 30_000 } as const;
+
 export type Access = 'granted' | 'denied' | 'unsupported';
 
 /**
@@ -27,6 +30,8 @@ export interface Phone {
   openSettings(page: SettingsPage): Promise<void>;
   isForeground(): boolean;
   onForeground(listener: (foreground: boolean) => void): Cancel;
+  /** How long the app can count on running once it is in the background. */
+  readonly backgroundAllowanceMs: number;
   /** Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   keepAwake(): Cancel;

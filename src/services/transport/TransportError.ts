@@ -7,7 +7,7 @@ const ADVICE = {
   pairingRefused: 'Pairing was not completed. Try again, and accept when your phone asks to pair.',
   badData: 'The light sent something unreadable. Try again.',
   unknownProfile: 'This light is newer than the app. Update Glowsill to use it.',
-  imageRejected: 'The light did not accept the update and keeps its current firmware. Try again.',
+  imageRejected: 'The light did not accept the update. Try again.',
 } as const;
 
 export type TransportFault = keyof typeof ADVICE;
@@ -21,4 +21,10 @@ export class TransportError extends Error {
     super(ADVICE[fault], { cause });
     this.fault = fault;
   }
+}
+
+/** Narrows what a transport call threw. Anything else is a bug, and is thrown on. */
+export function asTransportError(error: unknown): TransportError {
+  if (error instanceof TransportError) return error;
+  throw error;
 }
