@@ -1,17 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppSettings, ThemeChoice } from '../domain/settings';
 import type { SettingsPage } from '../services/phone/Phone';
+import type { StorageTrouble } from '../services/storage/Archive';
 import type { House } from './House';
-
-export type StorageTrouble =
-  /** A damaged record was set aside, and the rest loaded. */
-  | 'damaged'
-  /** A record comes from a newer version of the app, and was left as it is. */
-  | 'newer'
-  /** Storage could not be read at all. Nothing in it is overwritten. */
-  | 'unreadable'
-  /** A save failed and is being tried again. This clears by itself. */
-  | 'unsaved';
 
 export type AppState = Readonly<{
   settings: AppSettings;

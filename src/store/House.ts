@@ -4,11 +4,11 @@ import type { Edit } from '../domain/edits';
 import type { EnergyHour } from '../domain/energy';
 import type { LightEntries } from '../domain/entry';
 import type { FavoriteColor } from '../domain/favourites';
+import type { FirmwareJob } from '../domain/firmware';
 import type { Group, GroupDraft } from '../domain/groups';
 import type { GroupMode } from '../domain/light';
 import type { Scene } from '../domain/scenes';
 import type { Simulation } from '../domain/simulation';
-import type { FirmwareUpdater } from '../services/firmware/FirmwareUpdater';
 import type { Cancel } from '../services/phone/clock';
 import type { Advertisement, Availability } from '../services/transport/LightTransport';
 
@@ -25,6 +25,8 @@ export type HouseState = Readonly<{
   bluetooth: Availability;
   /** Lights in the order first heard, those already added included. `timedOut` after 15 s of listening. */
   scan: Readonly<{ found: readonly FoundLight[]; timedOut: boolean }>;
+  firmwareJob: FirmwareJob | null;
+  refusedFile: Readonly<{ fileName: string; reason: string }> | null;
 }>;
 
 /** Why an action did nothing, in words to show, or null if it was done. */
@@ -54,6 +56,7 @@ export type Introduction =
 export interface ScanActions {
   /** Asks for access if need be, and fills `scan`. To retry, cancel and start again. */
   startScan(): Cancel;
+  requestAccess(): void;
   /** Connects to a found light and reports once, unless cancelled first. Cancelling or saving ends the blinking. */
   introduce(bleId: string, onResult: (introduction: Introduction) => void): Cancel;
 }
@@ -85,11 +88,28 @@ export interface SceneActions {
   deleteScene(sceneId: string): void;
 }
 
+export interface FirmwareActions {
+  /** Opens the system's file picker. Cancelling it changes nothing. */
+  pickFirmware(lightId: string): Promise<void>;
+  /** Null where no sample is on offer. */
+  readonly pickSampleFirmware: ((lightId: string) => Promise<void>) | null;
+  /** Also the way to retry. */
+  startUpdate(): void;
+  /** Stops a running update, and keeps its file. */
+  cancelUpdate(): void;
+  /** Stops a running update, and forgets its file. */
+  closeUpdate(): void;
+}
+
 /** One set of lights with its records: the owner's, or the demo's. */
 export interface House {
   readonly store: StoreApi<HouseState>;
-  readonly actions: LightActions & ScanActions & GroupActions & FavouriteActions & SceneActions;
-  readonly firmware: FirmwareUpdater;
+  readonly actions: LightActions &
+    ScanActions &
+    GroupActions &
+    FavouriteActions &
+    SceneActions &
+    FirmwareActions;
   readonly simulation: Simulation | null;
 }
 

@@ -8,8 +8,8 @@ import type { LightTransport } from '../services/transport/LightTransport';
 export interface DemoLights {
   readonly transport: LightTransport;
   readonly simulation: Simulation;
-  /** The lights that a new demo starts with. */
-  readonly starters: readonly Readonly<{ bleId: string; name: string }>[];
+  /** Brings the lights that a new demo starts with into range, and names them. */
+  gatherStarters(): readonly Readonly<{ bleId: string; name: string }>[];
   /** A valid file, one version on from the installed one. */
   readonly sampleFirmware: (installedVersion: string) => PickedFile;
   /** Stops every timer. Resolves when the last save has landed. */
@@ -31,4 +31,6 @@ export type Outside = Readonly<{
   /** 0 ≤ n < 1. */
   random: () => number;
   newId: () => string;
+  /** Lowers the most links that the app will hold, to compare against in benchmarks. */
+  maxLinks?: number;
 }>;

@@ -1,10 +1,11 @@
-export type LeasePriority =
+export type LeasePurpose =
   /** Outranks everything, survives the background, and has the light to itself: edits and reads wait. */
   | 'firmware'
-  /** The user is waiting on this very light, to add it or see it blink. */
-  | 'errand'
-  /** An open screen shows the light. */
-  | 'screen';
+  /** A first meeting. It survives the background, as which Android counts its pairing dialog. */
+  | 'pairing'
+  | 'blink'
+  /** Energy is read every 2 s, and the history kept up to the minute. */
+  | 'energy';
 
 /** A claim on a light's link. While it is held, a lost link is sought again. */
 export interface Lease {
@@ -16,4 +17,4 @@ export interface Lease {
   release(): void;
 }
 
-export type BorrowLink = (bleId: string, priority: LeasePriority) => Lease;
+export type BorrowLink = (bleId: string, purpose: LeasePurpose) => Lease;
