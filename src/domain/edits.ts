@@ -41,7 +41,10 @@ export function addEdit(pending: Pending, edit: Edit, reported: LightSettings, n
 
 /** Clears what an acknowledged write carried. A field touched again meanwhile stays. */
 export const acknowledge = (pending: Pending, sent: Pending): Pending =>
-  without(pending, (field) => pending.touchedAt[field] === sent.touchedAt[field]);
+  without(
+    pending,
+    (field) => pending.touchedAt[field] === sent.touchedAt[field] && pending.edit[field] === sent.edit[field],
+  );
 
 /** A group's offset and seed stay: without them the other members would be out of step. */
 export const discardEdits = (pending: Pending): Pending =>

@@ -9,43 +9,40 @@ const FEWEST_KNOWN_LINKS = 3;
  */
 export class LinkLimit {
   private learned: number;
-  private trial: Readonly<{ bleId: string; limit: number }> | null = null;
+  /** By Bluetooth id: the limit under which a light that failed is to be tried next. */
+  private readonly trials = new Map<string, number>();
   private lastFailedBeside: number | null = null;
 
   constructor(private readonly ceiling: number) {
     this.learned = ceiling;
   }
 
-  get value(): number {
-    return this.trial?.limit ?? this.learned;
+  /** A trial costs the others a link, so it counts only while its light is being tried. */
+  value(isBeingTried: (bleId: string) => boolean): number {
+    const running = [...this.trials].filter(([bleId]) => isBeingTried(bleId));
+    return Math.min(this.learned, ...running.map(([, limit]) => limit));
   }
 
-  /** The light whose failure may have been the phone's. */
-  get suspect(): string | null {
-    return this.trial?.bleId ?? null;
+  /** Whether this light's last failure may have been the phone's. */
+  isOnTrial(bleId: string): boolean {
+    return this.trials.has(bleId);
   }
 
   failed(bleId: string, otherLinks: number): void {
     const telling =
       otherLinks >= FEWEST_KNOWN_LINKS || (otherLinks > 0 && otherLinks === this.lastFailedBeside);
     this.lastFailedBeside = otherLinks;
-    if (this.suspect === bleId) this.endTrial();
-    else if (telling) this.trial ??= { bleId, limit: Math.min(otherLinks, this.learned) };
+    if (!this.trials.delete(bleId) && telling) this.trials.set(bleId, otherLinks);
   }
 
   connected(bleId: string): void {
     this.lastFailedBeside = null;
-    if (this.suspect !== bleId) return;
-    this.learned = this.value;
-    this.endTrial();
-  }
-
-  endTrial(): void {
-    this.trial = null;
+    this.learned = this.value((tried) => tried === bleId);
+    this.trials.delete(bleId);
   }
 
   forget(): void {
     this.learned = this.ceiling;
-    this.endTrial();
+    this.trials.clear();
   }
 }

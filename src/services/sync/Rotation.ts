@@ -18,18 +18,18 @@ export class Rotation {
 
   /** `deaf` when nothing is listening, so that having been heard at all must do. */
   assign(needs: ReadonlyMap<Peer, Need | null>, now: number, deaf: boolean): void {
-    this.endStaleTrial();
+    const limit = this.limit.value((bleId) => this.isBeingTried(bleId));
     const candidates = [...needs].flatMap(([{ bleId, link, presence }, need]): Candidate[] => {
       if (need === null || link === 'closing' || presence.kind !== 'heard') return [];
       return [{ bleId, need, link, failures: presence.failures, heardAt: presence.at }];
     });
-    const chosen = chooseLinks(candidates, this.limit.value);
+    const chosen = chooseLinks(candidates, limit);
 
     for (const peer of needs.keys()) if (!chosen.has(peer.bleId)) peer.hangUp();
     for (const bleId of chosen) {
       const peer = this.peers.get(bleId);
       if (peer?.link !== 'none' || peer.presence.kind !== 'heard') continue;
-      const hasRoom = this.count(({ link }) => link !== 'none') < this.limit.value;
+      const hasRoom = this.count(({ link }) => link !== 'none') < limit;
       if (hasRoom && (deaf || now - peer.presence.at <= FRESHLY_HEARD_MS)) void peer.dial();
     }
   }
@@ -45,18 +45,17 @@ export class Rotation {
     this.limit.connected(peer.bleId);
   };
 
-  /** Whether this light's last failure may have been the phone's. */
   excuses({ bleId }: Peer): boolean {
-    return this.limit.suspect === bleId;
+    return this.limit.isOnTrial(bleId);
   }
 
   forgetLimit(): void {
     this.limit.forget();
   }
 
-  private endStaleTrial(): void {
-    const suspect = this.peers.get(this.limit.suspect ?? '');
-    if (!suspect || suspect.presence.kind === 'outOfRange') this.limit.endTrial();
+  private isBeingTried(bleId: string): boolean {
+    const peer = this.peers.get(bleId);
+    return peer !== undefined && peer.presence.kind !== 'outOfRange';
   }
 
   private count(matches: (peer: Peer) => boolean): number {

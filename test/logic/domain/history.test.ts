@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { historyDays, mergeHistory, stackBar, totalMinutes } from '../../../src/domain/history';
 
 const HOUR = 3_600_000;

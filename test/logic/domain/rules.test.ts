@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { firmwareFile } from '../../../dev/simulator/firmwareFile';
 import { fromRgb, toRgb } from '../../../src/domain/colour';
 import { FILE_REFUSALS, inspectFirmware, isOlderVersion } from '../../../src/domain/firmware';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { toRgb } from '../../../src/domain/colour';
 import { startApp } from '../../support/app';
 import { anyEvent, play } from './events';

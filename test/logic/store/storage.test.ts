@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import { FORMAT_VERSION } from '../../../src/services/storage/schemas';
 import { startApp } from '../../support/app';

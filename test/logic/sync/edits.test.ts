@@ -180,3 +180,12 @@ test('a lost cue is made good within a minute', async () => {
   await app.clock.advance(61_000);
   expect(app.card().on).toBe(false);
 });
+
+test('an edit made just after discarding one that is still in the air is not lost with it', async () => {
+  const app = await startApp();
+  app.edit(0, { brightness: 'low' });
+  app.actions.discardPending(app.ids[0]);
+  app.edit(0, { brightness: 'high' });
+  await app.settle();
+  expect(app.light().brightness).toBe(2);
+});

@@ -54,7 +54,7 @@ describe('the limit on links', () => {
   ])('%s', (_, events, value) => {
     const limit = new LinkLimit(6);
     for (const [name, ...details] of events) limit[name](...details);
-    expect(limit.value).toBe(value);
+    expect(limit.value(() => true)).toBe(value);
   });
 });
 
@@ -156,4 +156,20 @@ test('the open screen’s light gets a link', async () => {
   app.actions.attend([app.ids[index]]);
   await app.clock.advance(2_000);
   expect(app.card(index).connection).toBe('connected');
+});
+
+test.each([
+  ['refused', { refusing: true }],
+  ['stalled', { delayMs: 3_980 }],
+])('a light that %s until its retries ran out still gets one of a phone’s three links', async (_, fault) => {
+  const app = await startApp({ lights: 4, settle: false });
+  app.lab.setPhone({ maxLinks: 3 });
+  await app.clock.advance(3_000);
+  const index = app.lab.lights().findIndex(({ connected }) => connected);
+  app.setLight(index, fault);
+  app.actions.editLights(app.ids, { effect: 'water' });
+  await app.clock.advance(30_000);
+  app.setLight(index, { refusing: false, delayMs: 0 });
+  await app.settle();
+  expect(app.lab.lights().map(({ effect }) => effect)).toEqual([3, 3, 3, 3]);
 });
