@@ -41,10 +41,18 @@ export const stateOf = ({ light, reported, pending }: LightEntry): LightState =>
   syncPending: hasEdits(pending),
 });
 
-export function deliveryOf({ pending, connection }: LightEntry): Delivery {
-  if (!hasEdits(pending)) return 'upToDate';
-  return WITHIN_REACH.includes(connection) ? 'sending' : 'pending';
+export const isWithinReach = ({ connection }: LightEntry): boolean => WITHIN_REACH.includes(connection);
+
+export function deliveryOf(entry: LightEntry): Delivery {
+  if (!hasEdits(entry.pending)) return 'upToDate';
+  return isWithinReach(entry) ? 'sending' : 'pending';
 }
+
+/** Leaves out a write over a live link, which is over too soon to be worth a badge. */
+export const waitOf = (entry: LightEntry): Delivery | null =>
+  entry.connection === 'connected' ? null : deliveryOf(entry);
+
+export const hasFault = ({ energy }: LightEntry): boolean => energy?.status === 'fault';
 
 export const isPaused = ({ energy }: LightEntry): boolean => energy?.status === 'lowBatteryPause';
 
@@ -52,3 +60,6 @@ export const isShining = (entry: LightEntry): boolean => stateOf(entry).on && !i
 
 export const entriesOf = (lights: LightEntries, lightIds: readonly string[]): LightEntry[] =>
   lightIds.flatMap((id) => lights[id] ?? []);
+
+export const isNear = ({ connection }: LightEntry): boolean =>
+  connection === 'connected' || connection === 'nearby';

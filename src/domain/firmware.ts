@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { z } from 'zod';
+import type { EnergyReading } from './energy';
 
 export const MAX_FIRMWARE_BYTES = 524_288;
 export const MIN_UPDATE_BATTERY_PCT = 30;
@@ -23,6 +24,11 @@ export type FirmwareJob = Readonly<{
 
 export const isRunning = (job: FirmwareJob | null): boolean =>
   job?.state === 'validating' || job?.state === 'transferring' || job?.state === 'verifying';
+
+export const isTooFlatToUpdate = ({ batteryPct }: EnergyReading): boolean =>
+  batteryPct < MIN_UPDATE_BATTERY_PCT;
+
+export const kilobytes = (bytes: number): number => Math.ceil(bytes / 1024);
 
 export const FILE_REFUSALS = {
   empty: 'This file is empty. Download it again.',

@@ -36,3 +36,5 @@ export const isSceneShowing = ({ looks }: Scene, lights: LightEntries): boolean 
       saved.effect === present.effect
     );
   });
+
+export const litColours = ({ looks }: Scene): SceneLook[] => looks.filter(({ on }) => on !== false);

@@ -1,4 +1,4 @@
-import { MAX_FAVOURITES, type FavoriteColor } from '../domain/favourites';
+import { findFavourite, MAX_FAVOURITES, type FavoriteColor } from '../domain/favourites';
 import { byAge, nextCreatedAt, withoutId } from './changes';
 import type { FavouriteActions, Refusal } from './House';
 import type { HouseContext } from './HouseContext';
@@ -7,7 +7,7 @@ export function createFavouriteActions({ store, clock, newId }: HouseContext): F
   function add(favourite: FavoriteColor): Refusal {
     const { favourites } = store.getState();
     if (favourites.length >= MAX_FAVOURITES) return 'Favourites full, delete one first';
-    if (!favourites.some(({ hue, sat }) => hue === favourite.hue && sat === favourite.sat)) {
+    if (!findFavourite(favourites, favourite)) {
       store.setState({ favourites: [...favourites, favourite].sort(byAge) });
     }
     return null;

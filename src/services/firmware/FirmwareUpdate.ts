@@ -1,5 +1,5 @@
 import type { EnergyReading } from '../../domain/energy';
-import { crc32, MIN_UPDATE_BATTERY_PCT, type FirmwareJob } from '../../domain/firmware';
+import { crc32, isTooFlatToUpdate, type FirmwareJob } from '../../domain/firmware';
 import type { Cancel, Clock } from '../phone/clock';
 import type { Phone } from '../phone/Phone';
 import type { BorrowLink, Lease } from '../sync/Lease';
@@ -73,7 +73,7 @@ export class FirmwareUpdate {
     const energy = await transport.readEnergy(bleId);
     this.stopIfCancelled();
     this.options.onEnergy(energy);
-    if (energy.batteryPct < MIN_UPDATE_BATTERY_PCT) return { state: 'idle', error: null };
+    if (isTooFlatToUpdate(energy)) return { state: 'idle', error: null };
 
     await this.transfer();
     return this.verify();

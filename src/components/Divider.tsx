@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+import { themedStyles } from '../theme/scheme';
+
+export function Divider() {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = themedStyles((palette) => ({ line: { height: 1, backgroundColor: palette.divider } }));

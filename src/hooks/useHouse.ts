@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { entriesOf, type LightEntry } from '../domain/entry';
+import type { Group } from '../domain/groups';
+import type { HouseState } from '../store/House';
+import type { HouseView } from '../store/houseView';
+
+export const HouseContext = createContext<HouseView | null>(null);
+
+export function useHouse(): HouseView {
+  const house = use(HouseContext);
+  if (!house) throw new Error('There is no HouseContext above this component');
+  return house;
+}
+
+/** Compares shallowly, so a selector may build a flat array or object. */
+export const useHouseState = <T>(select: (state: HouseState) => T): T =>
+  useStore(useHouse().store, useShallow(select));
+
+export const useLight = (lightId: string): LightEntry | undefined =>
+  useHouseState(({ lights }) => lights[lightId]);
+
+export const useLights = (lightIds: readonly string[]): LightEntry[] =>
+  useHouseState(({ lights }) => entriesOf(lights, lightIds));
+
+export const useGroup = (groupId: string | undefined): Group | undefined =>
+  useHouseState(({ groups }) => groups.find(({ id }) => id === groupId));
