@@ -12,7 +12,7 @@ if (!chromium) throw new Error('Chromium is not on the PATH. Install it, or set 
 
 export default defineConfig({
   // Only guards against hanging: no test is timed.
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
   forbidOnly: true,

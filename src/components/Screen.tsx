@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '../hooks/useApp';
 import { useHouse } from '../hooks/useHouse';
 import { COLUMN, row, SIZE, SPACE } from '../theme/metrics';
+import { usePalette } from '../theme/scheme';
 import { DemoBanner } from './DemoBanner';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
@@ -46,6 +48,7 @@ export function Screen({
 }: PropsWithChildren<ScreenFrame>) {
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { page } = usePalette();
   const { simulation } = useHouse();
   const isUnsaved = useAppState(({ storageTroubles }) => storageTroubles.includes('unsaved'));
   const [simulating, setSimulating] = useState(false);
@@ -95,6 +98,7 @@ export function Screen({
           ) : (
             <Animated.ScrollView
               ref={scroller}
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
@@ -104,7 +108,12 @@ export function Screen({
               {children}
             </Animated.ScrollView>
           )}
-          {footer && <View style={[styles.footer, { marginBottom: bottomGap }]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, { marginBottom: bottomGap }]}>
+              <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
       {cover}
@@ -119,6 +128,14 @@ const styles = StyleSheet.create({
   header: { ...row(SPACE.gap), paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small },
   pinned: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap },
   content: { gap: SPACE.gap, paddingHorizontal: SPACE.gutter },
+  fade: {
+    position: 'absolute',
+    top: -SPACE.gap,
+    left: 0,
+    right: 0,
+    height: SPACE.gap + UNDER_FOOTER,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: SPACE.gap,
     marginTop: -UNDER_FOOTER,

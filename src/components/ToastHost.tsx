@@ -5,6 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ToastContext, type ShowToast, type ToastAction } from '../hooks/useToast';
 import { COLUMN, row, SIZE, SPACE } from '../theme/metrics';
 import { FLOATING_SHADOW } from '../theme/palettes';
+import { usePalette } from '../theme/scheme';
 import { Card } from './Card';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -17,6 +18,7 @@ export function ToastHost({ children }: Readonly<{ children: ReactNode }>) {
     (message, action) => setToast(message ? { message, action } : null),
     [],
   );
+  const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -30,11 +32,14 @@ export function ToastHost({ children }: Readonly<{ children: ReactNode }>) {
       {children}
       {toast && (
         <View style={[styles.place, { marginBottom: bottom }]}>
-          <Card role="alert" style={styles.toast}>
+          <Card
+            role="alert"
+            style={[styles.toast, { backgroundColor: palette.infoGround, borderColor: palette.link }]}
+          >
             <Text grow style={styles.message}>
               {toast.message}
             </Text>
-            {toast.action && <TextButton {...toast.action} />}
+            {toast.action && <TextButton {...toast.action} tone="info" />}
           </Card>
         </View>
       )}

@@ -35,8 +35,9 @@ export const EFFECT_GRADIENTS: Readonly<Record<Effect, Gradient>> = {
 /** White text on this luminance has a contrast of over 4.5. */
 const TILE_LUMINANCE = 0.16;
 
-function darkenedForText(colour: Colour): string {
-  const rgb = toRgb(colour);
+function darkenedForText({ hue, sat }: Colour): string {
+  // A pale colour would darken to mud.
+  const rgb = toRgb({ hue, sat: Math.min(100, sat * 1.8) });
   const [red = 0, green = 0, blue = 0] = rgb.map((channel) => (channel / 255) ** 2.2);
   const luminance = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
   const scale = Math.min(0.8, (TILE_LUMINANCE / luminance) ** (1 / 2.2));

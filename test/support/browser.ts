@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { offsetOf } from '../../src/components/look/wheelGeometry';
 import { storedRecords } from './records';
 
 /** Uses the app as a person does, finding things by role and name, and works the lab beside it. */
@@ -92,10 +93,10 @@ export class Driver {
     const wheel = this.role('slider', 'Colour wheel');
     await wheel.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width } = await wheel.boundingBox();
-    return (hue, sat): [number, number] => [
-      x + (width / 2) * (1 + (sat / 100) * Math.cos((hue * Math.PI) / 180)),
-      y + (width / 2) * (1 + (sat / 100) * Math.sin((hue * Math.PI) / 180)),
-    ];
+    return (hue, sat): [number, number] => {
+      const offset = offsetOf({ hue, sat });
+      return [x + width / 2 + offset.x, y + width / 2 + offset.y];
+    };
   }
 
   async dragWheelTo(hue, sat = 105) {

@@ -119,11 +119,10 @@ export const TOURS = {
     await app.open({
       added: 13,
       grouped: 12,
-      mode: 'flow',
       name: (index) => `Wide west wing window ${index + 10}`,
     });
     await app.tap('Street side');
-    await app.choose('Shooting Star');
+    await app.choose('Flow', 'Shooting Star');
     await app.tap('Back');
     await stop('home-twelve');
     await app.tap('Street side');

@@ -5,11 +5,11 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { toCss, type Colour } from '../../domain/colour';
 import { describeColour } from '../../domain/labels';
 import { NIGHT, SATURATION_TRACK } from '../../theme/art';
-import { CENTRED, circle } from '../../theme/metrics';
+import { circle } from '../../theme/metrics';
 import { FLOATING_SHADOW } from '../../theme/palettes';
 import { useWheelDrag } from './useWheelDrag';
 import { WheelDisc } from './WheelDisc';
-import { offsetOf, stepColour, WHEEL_RADIUS, WHEEL_SIZE } from './wheelGeometry';
+import { offsetOf, REACH, stepColour, THUMB_SIZE, WHEEL_RADIUS } from './wheelGeometry';
 
 const SPOKEN_ACTIONS = [
   { name: 'increment', label: 'Next hue', hueSteps: 1, satSteps: 0 },
@@ -69,10 +69,10 @@ export function ColourWheel({ colour, finger, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  wheel: { ...CENTRED, width: WHEEL_SIZE, height: WHEEL_SIZE, alignSelf: 'center' },
+  wheel: { ...circle(2 * REACH), margin: -THUMB_SIZE / 2, alignSelf: 'center' },
   track: { position: 'absolute', width: WHEEL_RADIUS, height: 6, borderRadius: 3, overflow: 'hidden' },
   thumb: {
-    ...circle(30),
+    ...circle(THUMB_SIZE),
     position: 'absolute',
     borderWidth: 3,
     borderColor: NIGHT.shine,

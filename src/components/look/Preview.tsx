@@ -12,8 +12,8 @@ import { Text } from '../Text';
 import { LiveWindow } from '../window/LiveWindow';
 import { Terrace } from '../window/Terrace';
 
-const HEIGHT = 112;
-const CAPTION_ROOM = 22;
+const HEIGHT = 120;
+const CAPTION_ROOM = 20;
 
 /** The preview shows the look even while the lights do not, so it has to say so. */
 function describeDarkness(entries: readonly LightEntry[]): string | null {
@@ -40,7 +40,7 @@ export function Preview({ entries, caption, finger }: Props) {
       <Terrace
         entries={entries}
         height={HEIGHT}
-        headroom={entries.length > 1 ? CAPTION_ROOM : 0}
+        headroom={CAPTION_ROOM}
         renderWindow={(entry, size) => {
           const { on, summerMode, syncPending, lightId, ...playing } = stateOf(entry);
           return <LiveWindow {...playing} size={size} time={time} finger={finger} />;

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Colour } from '../../domain/colour';
 import { useHouse } from '../../hooks/useHouse';
-import { colourAt } from './wheelGeometry';
+import { colourAt, isOnWheel } from './wheelGeometry';
 
 /** Tracks a finger on the UI thread, and hands each new colour on. `onChange` must be stable. */
 export function useWheelDrag(
@@ -18,8 +18,8 @@ export function useWheelDrag(
     setLifts((count) => count + 1);
   }, [holdStill]);
 
-  // Only after the render that has the last colour, or the thumb would flick back for a frame.
-  useEffect(() => finger.set(null), [finger, lifts]);
+  // Queued behind the styles of the render that has the last colour, or the thumb would flick back.
+  useEffect(() => scheduleOnUI(() => finger.set(null)), [finger, lifts]);
   useEffect(() => () => holdStill(false), [holdStill]);
 
   return useMemo(() => {
@@ -35,7 +35,11 @@ export function useWheelDrag(
       .withTestId('wheel')
       .minDistance(0)
       .maxPointers(1)
+      .onTouchesDown(({ allTouches: [touch] }, gesture) => {
+        if (touch && !isOnWheel(touch.x, touch.y)) gesture.fail();
+      })
       .onBegin((touch) => {
+        if (!isOnWheel(touch.x, touch.y)) return;
         scheduleOnRN(holdStill, true);
         follow(touch);
       })

@@ -32,7 +32,9 @@ export const LiveWindow = memo(function LiveWindow({
   const rhythm = { mode, phaseOffset, seed };
   const strength = strengthOf(brightness);
   const tint = useAnimatedStyle(() => glowStyle(finger?.get() ?? { hue, sat }, size));
-  const pulse = useAnimatedStyle(() => ({ opacity: strength * effectLevel(effect, time.get(), rhythm) }));
+  const pulse = useAnimatedStyle(() => ({
+    opacity: strength * effectLevel(effect, time.get(), rhythm) ** 0.7,
+  }));
   return (
     <WindowFrame size={size}>
       <Animated.View style={[paneStyle(size), tint, pulse]} />

@@ -5,7 +5,7 @@ import { Divider } from '../../components/Divider';
 import { LinkStatus } from '../../components/LinkStatus';
 import { Text } from '../../components/Text';
 import type { EnergyReading, EnergyStatus } from '../../domain/energy';
-import type { LightEntry } from '../../domain/entry';
+import { isWithinReach, type LightEntry } from '../../domain/entry';
 import { CONNECTION_LABELS, describeReading } from '../../domain/labels';
 import { useNow } from '../../hooks/useNow';
 import { SPACE, wrappingRow } from '../../theme/metrics';
@@ -26,11 +26,16 @@ function describeSource({ source, status, loadW }: EnergyReading): string {
   return `${status === 'ok' ? 'Kept full by' : 'Charging from'} the ${source === 'solar' ? 'sun' : 'adapter'}`;
 }
 
-export function NowCard({ entry: { energy, connection } }: Readonly<{ entry: LightEntry }>) {
+export function NowCard({ entry }: Readonly<{ entry: LightEntry }>) {
+  const { energy, connection } = entry;
   const now = useNow(1_000);
   const live = energy !== null && connection === 'connected' && now - Date.parse(energy.readAt) < STALE_MS;
   return (
-    <Card title="Right now" icon="flash" aside={energy && <Badge {...STATUSES[energy.status]} />}>
+    <Card
+      title={energy && !isWithinReach(entry) ? 'Last reading' : 'Right now'}
+      icon="flash"
+      aside={energy && <Badge {...STATUSES[energy.status]} />}
+    >
       <FlowDiagram energy={energy} live={live} />
       <Divider />
       <View style={styles.summary}>

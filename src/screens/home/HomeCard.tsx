@@ -65,11 +65,9 @@ export function HomeCard({
             <View style={styles.line}>
               <Text type="heading">{power.name}</Text>
               {mode !== undefined && <Badge label={mode} />}
-            </View>
-            <View style={styles.line}>
-              <Text>{look}</Text>
               {unsent.map(renderBadge)}
             </View>
+            <Text>{look}</Text>
             <View style={styles.line}>
               <LinkStatus {...link} />
               <Battery pct={batteryPct} />

@@ -31,6 +31,8 @@ export class Peer {
   private subscriptions: readonly Cancel[] = [];
   private changeCounter: number | null = null;
   private lastFault: TransportFault | null = null;
+  /** Sought in vain, and not heard since. A fresh round of attempts is no reason to think it near. */
+  private missing = false;
   private refreshAt = 0;
   private heldUntil = 0;
 
@@ -48,6 +50,7 @@ export class Peer {
 
   /** Forgets what was known of its whereabouts, after a time of not listening. */
   startOver(): void {
+    this.missing ||= this.presence.kind === 'outOfRange';
     this.refreshAt = 0;
     this.conversation?.takeCue();
     if (this.link === 'none' || this.link === 'closing') this.presence = listen(this.around.clock.now());
@@ -64,6 +67,7 @@ export class Peer {
   hear(advertisement: Advertisement): void {
     const { changeCounter } = advertisement;
     this.lastAdvertisement = advertisement;
+    this.missing = false;
     this.presence = hear(this.presence, this.around.clock.now());
     if (this.link === 'none' && changeCounter !== null && changeCounter !== this.changeCounter)
       this.refreshAt = 0;
@@ -94,7 +98,7 @@ export class Peer {
     if (this.leases.has('firmware')) return 'updating';
     if (this.lastFault === 'unknownProfile') return 'needsNewerApp';
     if (this.presence.kind === 'outOfRange') return 'outOfRange';
-    if (this.presence.failures > (excused ? 1 : 0)) return 'reconnecting';
+    if (this.missing || this.presence.failures > (excused ? 1 : 0)) return 'reconnecting';
     if (this.conversation?.greeted) return 'connected';
     return this.presence.kind === 'heard' && (this.link === 'none' || this.link === 'closing')
       ? 'nearby'

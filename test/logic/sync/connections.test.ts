@@ -126,3 +126,12 @@ describe('in the background', () => {
     },
   );
 });
+
+test('an edit to a missing light stays pending while it is sought afresh', async () => {
+  const app = await startApp();
+  app.setLight(0, { inRange: false });
+  app.edit(0, { effect: 'water' });
+  await app.clock.until(() => app.card().connection === 'outOfRange', 60_000);
+  app.actions.reconnect(app.ids);
+  expect(app.card()).toMatchObject({ connection: 'reconnecting', delivery: 'pending' });
+});
