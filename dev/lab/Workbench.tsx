@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NIGHT } from '../../src/theme/art';
 import { RADIUS, SPACE } from '../../src/theme/metrics';
 import { FONTS } from '../../src/theme/type';
+import './coveredScreens.css';
 import type { Lab } from './Lab';
 import { LabPanel } from './LabPanel';
 

@@ -21,13 +21,11 @@ export function Notice({
   actions = [],
   tone = 'warning',
 }: Advice & Readonly<{ tone?: 'info' | 'warning' }>) {
-  const backgroundColor = usePalette()[`${tone}Ground`];
+  const palette = usePalette();
+  const colours = { backgroundColor: palette[`${tone}Ground`], borderColor: `${palette[tone]}40` };
   useAnnouncement(title);
   return (
-    <View
-      role="status"
-      style={[styles.notice, { backgroundColor }, actions.length > 0 && styles.withActions]}
-    >
+    <View role="status" style={[styles.notice, colours, actions.length > 0 && styles.withActions]}>
       <Icon name={icon} tone={tone} />
       <View style={styles.words}>
         {title !== undefined && (
@@ -49,7 +47,13 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: SPACE.gap, padding: SPACE.gap, borderRadius: RADIUS.card },
+  notice: {
+    flexDirection: 'row',
+    gap: SPACE.gap,
+    padding: SPACE.gap,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
   withActions: { paddingBottom: 0 },
   words: { flex: 1, justifyContent: 'center' },
   actions: wrappingRow(SPACE.wide),

@@ -71,7 +71,7 @@ export function Screen({
           <View style={styles.header}>
             {!isRoot && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
             <View style={styles.fill}>
-              <Text type={isRoot ? 'display' : 'title'} role="heading">
+              <Text type={isRoot ? 'display' : 'title'} role="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
               {subtitle !== undefined && (

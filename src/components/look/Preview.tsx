@@ -49,7 +49,7 @@ export function Preview({ entries, caption, finger }: Props) {
       <View style={styles.captions}>
         {captions.map((words) => (
           <View key={words} style={styles.caption}>
-            <Text type="tag" tone="onFill">
+            <Text type="tag" tone="onFill" maxFontSizeMultiplier={1.5}>
               {words}
             </Text>
           </View>

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { EnergyReading } from '../../domain/energy';
@@ -8,10 +7,9 @@ import { useAnimationTime } from '../../hooks/useAnimationTime';
 import { circle, row, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { usePalette } from '../../theme/scheme';
+import { BatteryRing } from './BatteryRing';
 import { FlowArrows } from './FlowArrows';
 
-const RING = { size: 92, radius: 42, width: 7 };
-const RING_LENGTH = 2 * Math.PI * RING.radius;
 /** Text inside a drawing can grow only so far. */
 const DRAWN_TEXT = { maxFontSizeMultiplier: 1.25 };
 
@@ -32,35 +30,6 @@ function Terminal({ name, icon, tone, watts }: Part) {
       </View>
       <Text {...DRAWN_TEXT} type="tag">
         {describeWatts(watts)}
-      </Text>
-    </View>
-  );
-}
-
-function BatteryRing({ energy }: Readonly<{ energy: EnergyReading | null }>) {
-  const palette = usePalette();
-  const centre = RING.size / 2;
-  const ring = { cx: centre, cy: centre, r: RING.radius, strokeWidth: RING.width, fill: 'none' };
-  return (
-    <View style={styles.battery}>
-      <View style={styles.ring}>
-        <Svg width={RING.size} height={RING.size}>
-          <Circle {...ring} stroke={palette.divider} />
-          {energy && (
-            <Circle
-              {...ring}
-              stroke={energy.status === 'lowBatteryPause' ? palette.error : palette.good}
-              strokeDasharray={[(energy.batteryPct / 100) * RING_LENGTH, RING_LENGTH]}
-              strokeLinecap="round"
-            />
-          )}
-        </Svg>
-      </View>
-      <Text {...DRAWN_TEXT} type="title">
-        {describeBattery(energy?.batteryPct ?? null)}
-      </Text>
-      <Text {...DRAWN_TEXT} type="caption" tone="secondary">
-        Battery
       </Text>
     </View>
   );
@@ -109,6 +78,4 @@ const styles = StyleSheet.create({
   terminal: { alignItems: 'center', gap: 1 },
   disc: { ...circle(50), borderWidth: 3 },
   paths: { flex: 1, gap: 46 },
-  battery: circle(RING.size),
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });
