@@ -5,6 +5,9 @@ const PANEL_W = 3.6;
 const ADAPTER_W = 2.5;
 /** Below this the panel cannot drive the charger. */
 const WEAKEST_CHARGE_W = 0.3;
+/** A battery takes ever less as it fills. */
+const TAPER_W_PER_PCT = 0.07;
+const TRICKLE_W = 0.05;
 const PAUSE_PCT = 10;
 const RESUME_PCT = 20;
 
@@ -26,8 +29,7 @@ export class PowerSupply {
   reading({ sunlight, lampW, solarOnly }: Demand): EnergyReading {
     const { batteryPct, paused, adapterPlugged, fault } = this.memory;
     const loadW = paused ? 0 : lampW;
-    // A full battery takes no more than the lamp draws.
-    const roomW = batteryPct >= 100 ? loadW : Infinity;
+    const roomW = loadW + (batteryPct < 100 ? TRICKLE_W + (100 - batteryPct) * TAPER_W_PER_PCT : 0);
     const sunny = sunlight * PANEL_W >= WEAKEST_CHARGE_W;
     const solarW = sunny ? Math.min(sunlight * PANEL_W, roomW) : 0;
     const adapterW = !sunny && adapterPlugged && !solarOnly ? Math.min(ADAPTER_W, roomW) : 0;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,14 +57,17 @@ export function Screen({
     (simulating && simulation && (
       <SimulateSheet simulation={simulation} onClose={() => setSimulating(false)} />
     ));
+  const isCovered = Boolean(cover);
+  // The back swipe of iOS would take the screen from under a half-filled form.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isCovered }), [navigation, isCovered]);
   const bottomGap = Math.max(bottom, SPACE.gutter);
 
   return (
     <View style={styles.page}>
       <KeyboardAvoidingView
         behavior="padding"
-        enabled={!cover}
-        aria-hidden={Boolean(cover)}
+        enabled={!isCovered}
+        aria-hidden={isCovered}
         style={styles.fill}
       >
         <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

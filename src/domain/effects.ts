@@ -9,7 +9,8 @@ const FREE_TEMPO_SPREAD = 0.15;
 function cyclesAt(time: number, { mode, phaseOffset, seed }: Rhythm): number {
   'worklet';
   const tempo = mode === 'free' ? 1 + FREE_TEMPO_SPREAD * (2 * noise(1, seed) - 1) : 1;
-  return (time / EFFECT_PERIOD_MS) * tempo + noise(0, seed) - phaseOffset / 1000;
+  // One whole cycle ahead, so that no delay makes the count negative.
+  return 1 + (time / EFFECT_PERIOD_MS) * tempo + noise(0, seed) - phaseOffset / 1000;
 }
 
 /** How far through its cycle a light is, from 0 to 1. */

@@ -15,6 +15,7 @@ export function createFirmwareActions(context: HouseContext): FirmwareActions {
   let update: FirmwareUpdate | null = null;
   /** Rises when the screen is left, so that a file still being read is dropped. */
   let visit = 0;
+  let picking = false;
 
   function changeJob(change: Partial<FirmwareJob>) {
     const { firmwareJob } = store.getState();
@@ -32,7 +33,8 @@ export function createFirmwareActions(context: HouseContext): FirmwareActions {
 
   async function choose(lightId: string, pick: (installedVersion: string) => Promise<PickedFile | null>) {
     const light = store.getState().lights[lightId]?.light;
-    if (!light) return;
+    if (!light || picking) return;
+    picking = true;
     const began = visit;
     const isWanted = () => visit === began && !isRunning(store.getState().firmwareJob);
     // Android's picker counts as the background, where an ordinary link would be released.
@@ -44,6 +46,7 @@ export function createFirmwareActions(context: HouseContext): FirmwareActions {
     } catch {
       if (isWanted()) offer(lightId, 'No file', 'unreadable');
     } finally {
+      picking = false;
       lease.release();
     }
   }

@@ -17,7 +17,11 @@ export const TOURS = {
       await expect(app.text(words)).toBeVisible();
       await stop(`scan-${name}`);
     }
+    for (const index of [0, 1, 2]) await app.setLight(index, { inRange: false });
     await app.lab('setPhone', { bluetoothOn: true });
+    await expect(app.text('No lights found')).toBeVisible();
+    await stop('scan-nothing');
+    for (const index of [0, 1, 2]) await app.setLight(index, { inRange: true });
     await app.tap('Back');
     await stop('home-empty');
     await app.tap('Add', 'Glowsill 4F2A');
@@ -189,7 +193,13 @@ export const TOURS = {
     await stop('demo');
     await app.tap('Simulate');
     await stop('simulate');
-    await app.tap('Close', 'Bedroom');
+    await app.tap('Close', 'Kitchen');
     await stop('demo-light');
+    await app.tap('Energy');
+    await app
+      .button(/day \d/)
+      .nth(5)
+      .click();
+    await stop('demo-energy');
   },
 };

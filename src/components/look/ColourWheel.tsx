@@ -40,7 +40,8 @@ export function ColourWheel({ colour, finger, onChange }: Props) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait.
+        accessibilityRole="adjustable"
         aria-label="Colour wheel"
         aria-valuemin={0}
         aria-valuemax={359}

@@ -4,13 +4,14 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { historyDays } from '../../domain/history';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHouseState } from '../../hooks/useHouse';
 import { useNow } from '../../hooks/useNow';
 import { row, SPACE } from '../../theme/metrics';
 import { DayPicker } from './DayPicker';
 import { HourChart } from './HourChart';
 import { MinuteTotals } from './MinuteTotals';
-import { describeHour } from './series';
+import { describeHour, describeSlot } from './series';
 
 /** The stepper passes through the whole day's totals between the last hour and the first. */
 const WHOLE_DAY = 24;
@@ -22,8 +23,9 @@ export const HistoryCard = memo(function HistoryCard({ lightId }: Readonly<{ lig
   const [date, setDate] = useState<string | null>(null);
   const [hour, setHour] = useState(WHOLE_DAY);
   const day = days.find((each) => each.date === date) ?? days.at(-1);
+  const slot = day?.slots[hour];
+  useAnnouncement(slot && describeSlot(slot));
   if (!day) return null;
-  const slot = day.slots[hour];
   const readings = (slot ? [slot] : day.slots).flatMap((each) => each.readings);
   const remark =
     readings.length === 0
@@ -50,7 +52,7 @@ export const HistoryCard = memo(function HistoryCard({ lightId }: Readonly<{ lig
       />
       <View style={styles.stepper}>
         <IconButton icon="chevron-back" label="Previous hour" onPress={() => step(-1)} />
-        <Text type="label" aria-live="polite" centred grow>
+        <Text type="label" centred grow>
           {slot ? `${describeHour(hour)} to ${describeHour(hour + 1)}` : 'Whole day'}
           {remark}
         </Text>

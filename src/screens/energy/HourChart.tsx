@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, Line, Pattern, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Line, Path, Pattern, Rect } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { stackBar, type HourSlot } from '../../domain/history';
@@ -12,6 +12,8 @@ const POINTS_PER_MINUTE = 2;
 const MARGIN = 8;
 const HEIGHT = 60 * POINTS_PER_MINUTE + 2 * MARGIN;
 const GRID_MINUTES = [60, 30, 0];
+/** Drawn aslant, since iOS ignores a pattern's transform. */
+const DIAGONALS = 'M-2 2l4-4M-2 10L10-2M6 10l4-4';
 
 const yOf = (minutes: number) => HEIGHT - MARGIN - minutes * POINTS_PER_MINUTE;
 const xOf = (hours: number) => `${(hours / 24) * 100}%`;
@@ -23,17 +25,10 @@ const Bars = memo(function Bars({ slots }: Readonly<{ slots: readonly HourSlot[]
     <Svg width="100%" height={HEIGHT}>
       <Defs>
         {(['solar', 'adapter'] as const).map((source) => (
-          <Pattern
-            key={source}
-            id={stripes + source}
-            width={6}
-            height={6}
-            patternUnits="userSpaceOnUse"
-            patternTransform="rotate(45)"
-          >
-            <Rect width={6} height={6} fill={palette[source]} />
-            <Rect width={3} height={6} fill={palette.lighting} />
-            <Rect width={1} height={6} fill={palette.card} />
+          <Pattern key={source} id={stripes + source} width={8} height={8} patternUnits="userSpaceOnUse">
+            <Rect width={8} height={8} fill={palette[source]} />
+            <Path d={DIAGONALS} stroke={palette.card} strokeWidth={3.6} />
+            <Path d={DIAGONALS} stroke={palette.lighting} strokeWidth={2.4} />
           </Pattern>
         ))}
       </Defs>

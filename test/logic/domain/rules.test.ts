@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { firmwareFile } from '../../../dev/simulator/firmwareFile';
 import { fromRgb, toRgb } from '../../../src/domain/colour';
+import { effectLevel } from '../../../src/domain/effects';
 import { FILE_REFUSALS, inspectFirmware, isOlderVersion } from '../../../src/domain/firmware';
 import { dealRhythms } from '../../../src/domain/groups';
+import { EFFECTS, GROUP_MODES } from '../../../src/domain/light';
 import { nameLength, refuseName, suggestNames, tidyName } from '../../../src/domain/names';
 
 describe('colour', () => {
@@ -89,4 +91,18 @@ describe('firmware', () => {
       { seed: 1, numRuns: 2_000 },
     );
   });
+});
+
+test.each(EFFECTS)('%s shines between 0 and 1 at any time, the very first included', (effect) => {
+  const anyRhythm = fc.record({
+    mode: fc.constantFrom(...GROUP_MODES),
+    phaseOffset: fc.nat(999),
+    seed: fc.nat(65_535),
+  });
+  fc.assert(
+    fc.property(fc.oneof(fc.constant(0), fc.nat(2 ** 42)), anyRhythm, (time, rhythm) => {
+      expect(Math.abs(effectLevel(effect, time, rhythm) - 0.5)).toBeLessThanOrEqual(0.5);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

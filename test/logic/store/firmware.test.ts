@@ -58,6 +58,13 @@ describe('a file', () => {
     expect(app.state.refusedFile.reason).toBe(FILE_REFUSALS.unreadable);
   });
 
+  test('is asked for once, however fast the button is tapped', async () => {
+    const { app } = await withFile();
+    app.phone.pickFile = jest.fn(async () => null);
+    await Promise.all([app.actions.pickFirmware('light-0'), app.actions.pickFirmware('light-0')]);
+    expect(app.phone.pickFile).toHaveBeenCalledTimes(1);
+  });
+
   test('stays when the picker is cancelled', async () => {
     const { pick, job } = await withFile();
     await pick(null);
