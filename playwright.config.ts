@@ -22,6 +22,7 @@ export default defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
+    timezoneId: 'UTC',
     actionTimeout: 30_000,
     launchOptions: { executablePath: chromium },
   },

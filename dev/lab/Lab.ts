@@ -12,7 +12,7 @@ import type { Lamp } from '../simulator/VirtualLight';
 import { StandInPhone } from './StandInPhone';
 
 /** A light's state, with brightness and effect as their codes on the air. */
-export type LabState = Omit<Lamp, 'brightness' | 'effect'> & Readonly<{ brightness: number; effect: number }>;
+type LabState = Omit<Lamp, 'brightness' | 'effect'> & Readonly<{ brightness: number; effect: number }>;
 
 type LightChange = Partial<
   LabState & Surroundings & { delayMs: number; refusing: boolean; fault: boolean; bleId: string }

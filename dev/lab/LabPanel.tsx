@@ -72,5 +72,5 @@ export function LabPanel({ lab }: Readonly<{ lab: Lab }>) {
 
 const styles = StyleSheet.create({
   panel: { gap: SPACE.gutter, padding: SPACE.wide },
-  light: { width: 284, flexGrow: 1, maxWidth: 400 },
+  light: { width: 350, flexGrow: 1, maxWidth: 450 },
 });

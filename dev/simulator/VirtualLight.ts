@@ -38,7 +38,7 @@ export type LightMemory = {
   power: PowerMemory;
 };
 
-export type Central = Readonly<{ onCue: () => void; onDropped: (silently: boolean) => void }>;
+type Central = Readonly<{ onCue: () => void; onDropped: (silently: boolean) => void }>;
 
 /** A light's behaviour, whether the simulator or the stand-in radio is talking to it. */
 export class VirtualLight {

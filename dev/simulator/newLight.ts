@@ -18,7 +18,7 @@ const NORTH = 0;
 const FACINGS = [SOUTH, 135, NORTH, 225, 110, 250];
 const BEDTIME_HOUR = 23;
 
-export type LightPlan = Readonly<{ lamp?: Partial<Lamp>; pastHours?: number }>;
+type LightPlan = Readonly<{ lamp?: Partial<Lamp>; pastHours?: number }>;
 
 /** The street's nth light, after a past in which its owner lit it from each dusk until bedtime. */
 export function newLight(

@@ -42,7 +42,7 @@ export const FILE_REFUSALS = {
 } as const;
 
 export type FileFault = keyof typeof FILE_REFUSALS;
-export type Inspection = Readonly<{ fault: FileFault } | { fault: null; version: string }>;
+type Inspection = Readonly<{ fault: FileFault } | { fault: null; version: string }>;
 
 /** The checks run in this order, and the first to fail names the cause. */
 const header = z

@@ -6,7 +6,7 @@ import type { HouseState } from './House';
 import type { HouseContext } from './HouseContext';
 
 /** Entries that come out the same keep their identity, so that their cards do not render again. */
-export function mapLights(
+function mapLights(
   lights: LightEntries,
   change: (entry: LightEntry) => Partial<LightEntry> | undefined,
 ): LightEntries {

@@ -16,7 +16,7 @@ import { loadRecords, saveRecords } from './records';
 import { createScanActions, NO_SCAN } from './scanActions';
 import { createSceneActions } from './sceneActions';
 
-export type HouseOptions = Omit<HouseContext, 'store' | 'sync'> &
+type HouseOptions = Omit<HouseContext, 'store' | 'sync'> &
   Readonly<{
     archive: Archive;
     prefix: string;

@@ -20,7 +20,7 @@ for (const [tour, stops] of Object.entries(SHOWN)) {
 
 test('docs lab', async ({ app, page }) => {
   await page.setViewportSize({ width: 1400, height: 880 });
-  await app.open({ added: 3, nearby: 5 });
+  await app.open({ added: 3, nearby: 4 });
   await app.setLight(0, { rgb: [255, 138, 38], effect: 2, brightness: 2 });
   await app.setLight(1, { rgb: [255, 89, 186], effect: 1, summerMode: true });
   await app.setLight(2, { rgb: [38, 183, 255], effect: 3 });

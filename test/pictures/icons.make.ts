@@ -21,7 +21,7 @@ const LIT = `
 
 const OUTLINE = `
   <path d="${arch}${bars}" fill="none" stroke="white" stroke-width="5"/>
-  <circle ${bulb} r="${BULB.r}" fill="white"/><path d="${lampBase}" fill="white"/>
+  <circle ${bulb} r="${BULB.r}" fill="white"/>
   <path d="${sill}" stroke="white" stroke-width="7" stroke-linecap="round"/>`;
 
 const SKY = `linear-gradient(${NIGHT.sky.join()})`;

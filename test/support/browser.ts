@@ -3,7 +3,7 @@ import { offsetOf } from '../../src/components/look/wheelGeometry';
 import { storedRecords } from './records';
 
 /** Uses the app as a person does, finding things by role and name, and works the lab beside it. */
-export class Driver {
+class Driver {
   constructor(readonly page: Page) {}
 
   /** A fresh install, or with `added`, one that already has the first lights of the street. */

@@ -16,7 +16,7 @@ const ROOMS = [
   'Loft',
 ];
 
-export const nameOf = (index: number) => ROOMS[index] ?? `Window ${index + 1}`;
+const nameOf = (index: number) => ROOMS[index] ?? `Window ${index + 1}`;
 
 export const record = (data: unknown, version = 1) => JSON.stringify({ version, data });
 

@@ -17,7 +17,7 @@ const UNCONFIRMED =
 
 type Outcome = Pick<FirmwareJob, 'state' | 'error'>;
 
-export type UpdateOptions = Readonly<{
+type UpdateOptions = Readonly<{
   bleId: string;
   firmware: Firmware;
   transport: LightTransport;

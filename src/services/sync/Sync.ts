@@ -15,10 +15,9 @@ import { Rotation } from './Rotation';
 /** After this long without a touch, links slow down again to spare the lights' batteries. */
 const ATTENTION_MS = 60_000;
 
-export type SyncOptions = Surroundings &
-  Readonly<{ phone: Phone; access: BluetoothAccess; maxLinks: number }>;
+type SyncOptions = Surroundings & Readonly<{ phone: Phone; access: BluetoothAccess; maxLinks: number }>;
 
-export type ScanWatcher = Readonly<{
+type ScanWatcher = Readonly<{
   onFound: (advertisement: Advertisement) => void;
   onListening: (listening: boolean) => void;
 }>;

@@ -3,7 +3,7 @@ import { TransportError } from '../TransportError';
 /** An unsigned little-endian number: its width in bytes, and the range that it may take. */
 type Field = readonly [bytes: number, max?: number, min?: number];
 
-export type Frame<Name extends string> = Readonly<{
+type Frame<Name extends string> = Readonly<{
   length: number;
   encode(values: Readonly<Record<Name, number>>): Uint8Array;
   decode(bytes: Uint8Array): Record<Name, number>;
