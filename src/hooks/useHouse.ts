@@ -1,5 +1,4 @@
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { entriesOf, type LightEntry } from '../domain/entry';
 import type { Group } from '../domain/groups';
@@ -15,8 +14,11 @@ export function useHouse(): HouseView {
 }
 
 /** Compares shallowly, so a selector may build a flat array or object. */
-export const useHouseState = <T>(select: (state: HouseState) => T): T =>
-  useStore(useHouse().store, useShallow(select));
+export function useHouseState<T>(select: (state: HouseState) => T): T {
+  const { subscribe, getState } = useHouse().store;
+  const selectStably = useShallow(select);
+  return useSyncExternalStore(subscribe, () => selectStably(getState()));
+}
 
 export const useLight = (lightId: string): LightEntry | undefined =>
   useHouseState(({ lights }) => lights[lightId]);

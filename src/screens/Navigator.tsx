@@ -10,6 +10,7 @@ import { EnergyScreen } from './energy/EnergyScreen';
 import { FirmwareScreen } from './firmware/FirmwareScreen';
 import { GroupEditorScreen } from './groupEditor/GroupEditorScreen';
 import { HomeScreen } from './home/HomeScreen';
+import { RestWhileCovered } from './RestWhileCovered';
 import type { Routes } from './routes';
 import { ScanScreen } from './scan/ScanScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
@@ -29,7 +30,11 @@ export function Navigator() {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName={onboarded ? 'Home' : 'Welcome'} screenOptions={OPTIONS}>
+      <Stack.Navigator
+        initialRouteName={onboarded ? 'Home' : 'Welcome'}
+        screenOptions={OPTIONS}
+        screenLayout={({ children }) => <RestWhileCovered>{children}</RestWhileCovered>}
+      >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
