@@ -12,14 +12,6 @@ test('an absent light is tried four times, 1, 2 and 4 s apart, and reconnects lo
   await app.clock.until(() => app.card().connection === 'connected', 6_000);
 });
 
-test('a tap starts the retries afresh', async () => {
-  const app = await startApp();
-  app.setLight(0, { inRange: false });
-  await app.clock.until(() => app.card().connection === 'outOfRange');
-  app.actions.reconnect(app.ids);
-  expect(app.card().connection).toBe('connecting');
-});
-
 test('an absent light delays no other', async () => {
   const app = await startApp({ lights: 2, settle: false });
   app.setLight(0, { inRange: false });
@@ -127,7 +119,7 @@ describe('in the background', () => {
   );
 });
 
-test('an edit to a missing light stays pending while it is sought afresh', async () => {
+test('a tap starts the retries afresh, and an edit stays pending meanwhile', async () => {
   const app = await startApp();
   app.setLight(0, { inRange: false });
   app.edit(0, { effect: 'water' });
