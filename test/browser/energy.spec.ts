@@ -68,15 +68,22 @@ test.describe('in London', () => {
   });
 });
 
-test('a change of time zone moves the hours, and loses none', async ({ app, page, context }) => {
-  const browser = await context.newCDPSession(page);
-  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
-  await openEnergyAt('2027-01-07T20:10:00Z', app);
-  expect(await minutesByDay(app)).toBe(
-    'Fri1: 24, Sat2: 24, Sun3: 24, Mon4: 24, Tue5: 24, Wed6: 24, Thu7: 16',
-  );
-  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Kolkata' });
-  await page.clock.fastForward('00:15');
-  await expect(app.button('Friday 8 January')).toBeVisible();
-  expect(await minutesByDay(app)).toBe('Sat2: 24, Sun3: 24, Mon4: 24, Tue5: 24, Wed6: 24, Thu7: 24, Fri8: 2');
+test.describe('on a journey', () => {
+  // The test sets the zone itself, which Chromium allows only if nothing else has.
+  test.use({ timezoneId: '' });
+
+  test('a change of time zone moves the hours, and loses none', async ({ app, page, context }) => {
+    const browser = await context.newCDPSession(page);
+    await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
+    await openEnergyAt('2027-01-07T20:10:00Z', app);
+    expect(await minutesByDay(app)).toBe(
+      'Fri1: 24, Sat2: 24, Sun3: 24, Mon4: 24, Tue5: 24, Wed6: 24, Thu7: 16',
+    );
+    await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Kolkata' });
+    await page.clock.fastForward('00:15');
+    await expect(app.button('Friday 8 January')).toBeVisible();
+    expect(await minutesByDay(app)).toBe(
+      'Sat2: 24, Sun3: 24, Mon4: 24, Tue5: 24, Wed6: 24, Thu7: 24, Fri8: 2',
+    );
+  });
 });
